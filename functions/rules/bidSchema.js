@@ -1,0 +1,30 @@
+import {
+  documentId,
+  kronor,
+  problem,
+  record,
+  requestId,
+  REQUIRED,
+  wholeNumber,
+} from './fields.js';
+
+const amount = kronor().required(REQUIRED);
+
+export const bidSchema = record({
+  listingId: documentId(),
+  amount,
+  maxAmount: kronor()
+    .nullable()
+    .test(
+      'covers',
+      problem('max_below_amount'),
+      (max, { parent }) => !max || max >= parent.amount,
+    ),
+  requestId: requestId(),
+  version: wholeNumber().nullable(),
+});
+
+export const bidFormSchema = minimum =>
+  record({
+    amount: amount.min(minimum, problem('price_too_low', { amount: minimum })),
+  });
