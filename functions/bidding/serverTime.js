@@ -1,0 +1,5 @@
+import { record } from '../rules/fields.js';
+
+export const schema = record({});
+
+export const run = (_, { now }) => ({ now });
