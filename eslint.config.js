@@ -46,6 +46,7 @@ export default defineConfig([
   {
     files: ['*.config.*', '{functions,dev,test,bench}/**'],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-dynamic-env-var': 'off' },
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -3,13 +3,13 @@ rules_version = '2';
 // Whatever is not allowed here is denied. Cloud Functions write the rest.
 service cloud.firestore {
   match /databases/{database}/documents {
-    function is(uid) {
+    function isUser(uid) {
       return request.auth != null && request.auth.uid == uid;
     }
 
     // A token outlives its account by up to an hour.
     function isMember(uid) {
-      return is(uid)
+      return isUser(uid)
         && !get(/databases/$(database)/documents/users/$(uid)).data.get('deleted', false);
     }
 
@@ -60,7 +60,7 @@ service cloud.firestore {
         && isProfile(request.resource.data);
 
       match /private/{name} {
-        allow read, delete: if is(uid);
+        allow read, delete: if isUser(uid);
         allow create, update: if isMember(uid) && (
           (name == 'settings' && isSettings(request.resource.data))
           || (name == 'payment' && isPayment(request.resource.data))
@@ -68,20 +68,21 @@ service cloud.firestore {
       }
 
       match /watches/{listingId} {
-        allow read, delete: if is(uid);
-        allow create: if isMember(uid)
-          && request.resource.data.keys().hasOnly(['userId', 'listingId', 'createdAt'])
+        allow read, delete: if isUser(uid);
+        allow create, update: if isMember(uid)
+          && request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys()
+               .hasOnly(['userId', 'listingId', 'createdAt'])
           && request.resource.data.userId == uid
           && request.resource.data.listingId == listingId
           && request.resource.data.createdAt == request.time;
       }
 
       match /standings/{listingId} {
-        allow read: if is(uid);
+        allow read: if isUser(uid);
       }
 
       match /receipts/{requestId} {
-        allow read: if is(uid);
+        allow read: if isUser(uid);
       }
     }
 
@@ -94,7 +95,7 @@ service cloud.firestore {
     }
 
     match /orders/{orderId} {
-      allow read: if is(resource.data.buyerId) || is(resource.data.sellerId);
+      allow read: if isUser(resource.data.buyerId) || isUser(resource.data.sellerId);
     }
 
     match /feedback/{feedbackId} {
@@ -102,7 +103,7 @@ service cloud.firestore {
     }
 
     match /withdrawalRequests/{feedbackId} {
-      allow read: if is(resource.data.requesterId) || is(resource.data.giverId);
+      allow read: if isUser(resource.data.requesterId) || isUser(resource.data.giverId);
     }
   }
 }

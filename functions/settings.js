@@ -1,5 +1,5 @@
 export function setting(name) {
-  const { [name]: value } = process.env;
+  const value = process.env[name];
   if (!value)
     throw new Error(`The setting ${name} is missing. See docs/deploying.md.`);
   return value;

@@ -12,8 +12,9 @@ function readMobileNumber(typed) {
   return number?.isValid() ? number.number : null;
 }
 
-export function formatMobileNumber(stored) {
+export function formatMobileNumber(stored = '') {
   const number = parsePhoneNumberFromString(stored);
+  if (!number) return stored;
   return number.country === 'SE'
     ? number.formatNational()
     : number.formatInternational();

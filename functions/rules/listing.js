@@ -1,4 +1,5 @@
 import { LIMITS } from './limits.js';
+import { fittingRates } from './parcel.js';
 import { DAY, HOUR } from './time.js';
 
 /** When an auction that started at `startedAt` may end. An edit leaves bidders at least an hour. */
@@ -55,16 +56,10 @@ export function composeListing(terms, rates, context) {
     auctionStartedAt: startedAt,
     endsAt: isAuction ? chosenEnd(terms, startedAt) : null,
     parcel: terms.parcel ?? null,
-    shippingOptions: rates.map(
-      ({ id, carrierCode, serviceName, priceSek, deliveryDays }) => ({
-        id,
-        carrierCode,
-        serviceName,
-        priceSek,
-        deliveryDays,
-        weightG: terms.parcel.weightG,
-      }),
-    ),
+    shippingOptions: fittingRates(terms.parcel, rates).map(rate => ({
+      ...rate,
+      weightG: terms.parcel.weightG,
+    })),
     pickupAllowed: terms.pickupAllowed,
     pickupArea: terms.pickupArea || null,
     paymentMethods: terms.paymentMethods,

@@ -49,14 +49,11 @@ function checkPayment(methods, { parent, createError }) {
   return !code || createError({ message: problem(code) });
 }
 
-export const photoList = entry =>
-  listOf(entry)
-    .min(1, problem('photo_required'))
-    .max(LIMITS.photos, problem('too_many_photos', { max: LIMITS.photos }));
-
 export const listingSchema = record({
   id: documentId().matches(UUID, { message: INVALID }),
-  imageUrls: photoList(imageUrl()),
+  imageUrls: listOf(imageUrl())
+    .min(1, problem('photo_required'))
+    .max(LIMITS.photos, problem('too_many_photos', { max: LIMITS.photos })),
   title: text(LIMITS.title).required(REQUIRED),
   description: text({ ...LIMITS.description, multiline: true }),
   category: requiredChoice(CATEGORIES),
