@@ -20,7 +20,8 @@ service cloud.firestore {
     match /users/{uid} {
       function isProfile(data) {
         return isText(data.displayName, 40)
-          && data.displayName.matches('[^\\s\\p{Z}\\p{Cc}\\p{Cf}][^\\p{Cc}]*[^\\s\\p{Z}\\p{Cc}]')
+          && data.displayName.size() >= 2
+          && data.displayName.matches('[^\\p{Z}\\p{Cc}]+( [^\\p{Z}\\p{Cc}]+)*')
           && isText(data.bio, 500)
           && data.county in ['AB', 'AC', 'BD', 'C', 'D', 'E', 'F', 'G', 'H', 'I', 'K',
                              'M', 'N', 'O', 'S', 'T', 'U', 'W', 'X', 'Y', 'Z'];
@@ -60,7 +61,8 @@ service cloud.firestore {
         && isProfile(request.resource.data);
 
       match /private/{name} {
-        allow read, delete: if isUser(uid);
+        allow read: if isUser(uid);
+        allow delete: if isUser(uid) && name in ['settings', 'payment', 'address'];
         allow create, update: if isMember(uid) && (
           (name == 'settings' && isSettings(request.resource.data))
           || (name == 'payment' && isPayment(request.resource.data))

@@ -1,5 +1,6 @@
 import {
   documentId,
+  INVALID,
   kronor,
   problem,
   record,
@@ -15,11 +16,7 @@ export const bidSchema = record({
   amount,
   maxAmount: kronor()
     .nullable()
-    .test(
-      'covers',
-      problem('max_below_amount'),
-      (max, { parent }) => !max || max >= parent.amount,
-    ),
+    .test('covers', INVALID, (max, { parent }) => !max || max >= parent.amount),
   requestId: requestId(),
   version: wholeNumber().nullable(),
 });

@@ -1,0 +1,4 @@
+import { createFunctions } from '../../functions/createFunctions.js';
+import '../../functions/database.js';
+
+export const functions = createFunctions({ mail: {} });
