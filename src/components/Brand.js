@@ -9,7 +9,7 @@ import { type, WORDMARK_FONT } from '../styles/type';
 
 export const Mark = ({ size }) => (
   <Image
-    alt=""
+    accessibilityLabel=""
     source={mark}
     style={{ width: size, height: size, borderRadius: size / 4 }}
   />

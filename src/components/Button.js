@@ -32,6 +32,7 @@ export function Button({
   icon,
   kind = 'primary',
   busy,
+  resting,
   disabled,
   style,
   ...props
@@ -42,7 +43,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
-      disabled={Boolean(disabled || busy)}
+      disabled={Boolean(disabled || busy || resting)}
       style={[
         layout.centered,
         styles.button,

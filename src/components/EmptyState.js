@@ -20,7 +20,7 @@ const useStyles = themedStyles(colors => ({
 export function EmptyState({ icon, title, text, action, children }) {
   const styles = useStyles();
   return (
-    <View style={[layout.centered, styles.box]}>
+    <View testID="empty" style={[layout.centered, styles.box]}>
       <View style={[layout.centered, styles.disc]}>
         <Icon name={icon} size={38} />
       </View>

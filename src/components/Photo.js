@@ -11,7 +11,7 @@ const useStyles = themedStyles(colors => ({
 export function Photo({ uri, style, ...props }) {
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={uri}
       recyclingKey={uri}
       style={[useStyles().photo, style]}

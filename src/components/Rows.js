@@ -11,6 +11,7 @@ const MARKS = {
 };
 
 const styles = StyleSheet.create({
+  hint: { maxWidth: '100%' },
   control: {
     minHeight: CONTROL_HEIGHT,
     paddingVertical: 6,
@@ -27,7 +28,7 @@ export function InfoRow({ icon, title, hint, badge, value, tone, children }) {
         <Text tone={tone}>{title}</Text>
         {Boolean(hint) && (
           <View style={layout.wrap}>
-            <Hint style={layout.shrink}>{hint}</Hint>
+            <Hint style={styles.hint}>{hint}</Hint>
             {badge}
           </View>
         )}

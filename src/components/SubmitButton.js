@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isOutcomeUnknown } from '../services';
@@ -5,6 +6,18 @@ import { useIsOnline } from '../services/connection';
 import { layout } from '../styles/layout';
 import { Banner, ErrorBanner } from './Banner';
 import { Button } from './Button';
+
+// The second half of a double tap must not send again, or hit a button that has just appeared.
+const REST_MS = 400;
+
+function useRest() {
+  const [isResting, setResting] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setResting(false), REST_MS);
+    return () => clearTimeout(timer);
+  }, [isResting]);
+  return [isResting, () => setResting(true)];
+}
 
 /**
  * The button of a mutation: it spins while that runs, shows its error, and is disabled offline.
@@ -15,12 +28,20 @@ export function SubmitButton({
   title,
   disabled,
   unknownOutcome,
+  onPress,
   ...props
 }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { error, isPending } = mutation;
   const isLost = isOutcomeUnknown(error);
+
+  const [isResting, rest] = useRest();
+
+  function press() {
+    rest();
+    onPress();
+  }
 
   function renderNotice() {
     if (!isOnline)
@@ -47,6 +68,8 @@ export function SubmitButton({
             : title
         }
         busy={isPending}
+        resting={isResting}
+        onPress={press}
         disabled={disabled || !isOnline}
         {...props}
       />

@@ -26,7 +26,11 @@ function Toast({
     onOpen?.();
   };
   return (
-    <Touchable style={useStyles().toast} onPress={open}>
+    <Touchable
+      aria-label={[message, text].join(' ').trim()}
+      style={useStyles().toast}
+      onPress={open}
+    >
       <Banner tone={tone} title={message} text={text} />
     </Touchable>
   );

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '../components/Button';
 import { CrashGuard } from '../components/CrashGuard';
 import { MembersOnly } from '../components/MembersOnly';
@@ -39,6 +41,14 @@ const forMembers = ({ children }) => (
   </CrashGuard>
 );
 
+function InertWhenCovered({ children }) {
+  return (
+    <View inert={!useIsFocused()} style={layout.fill}>
+      {children}
+    </View>
+  );
+}
+
 // Another id is another screen, so a notification never swaps the item under an open sheet.
 const getId = ({ params }) => params?.id;
 
@@ -52,6 +62,9 @@ export function RootStack() {
   const screenOptions = ({ route, navigation }) => ({
     title: t(`screens.${route.name}`),
     cardStyle: layout.fill,
+
+    // The tabs stay laid out under an opened item, so that their lists keep their place.
+    detachPreviousScreen: navigation.getState().routes[1]?.key !== route.key,
     headerMode: 'screen',
     headerShadowVisible: false,
     headerTitleAlign: 'center',
@@ -71,6 +84,9 @@ export function RootStack() {
       <Stack.Screen
         name="Tabs"
         component={Tabs}
+        layout={({ children }) => (
+          <InertWhenCovered>{children}</InertWhenCovered>
+        )}
         options={{ headerShown: false }}
       />
       {screensOf(OPEN_SCREENS)}

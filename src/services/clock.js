@@ -41,7 +41,9 @@ export function useClockSync() {
     ...PINNED,
     queryKey: ['clockOffset'],
     queryFn: measureOffset,
-    staleTime: 0,
+    // A clock that was set back would make the last answer look fresh.
+    refetchOnWindowFocus: 'always',
+    refetchOnReconnect: 'always',
     retry: 3,
     refetchInterval: 5 * MINUTE,
   });

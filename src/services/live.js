@@ -11,8 +11,11 @@ const FIRST_PAGE_SIZE = 10;
 const listeners = new Map();
 
 function stopListening(hash) {
-  listeners.get(hash)?.();
+  if (!listeners.has(hash)) return;
+  listeners.get(hash)();
   listeners.delete(hash);
+  // An answer is fresh for exactly as long as its listener runs.
+  queryClient.getQueryCache().get(hash)?.invalidate();
 }
 whenUnobserved(({ queryHash }) => stopListening(queryHash));
 
@@ -51,7 +54,7 @@ export const useLive = (queryKey, source, options) =>
       await withTimeout(listen(source(), context));
       return queryClient.getQueryData(queryKey) ?? null;
     },
-    staleTime: ({ queryHash }) => (listeners.has(queryHash) ? Infinity : 0),
+    staleTime: Infinity,
     ...options,
   });
 

@@ -10,6 +10,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { KronorField } from '../form/KronorField';
+import { SheetBody } from '../modals/Sheet';
 import { ChoiceRow } from '../Rows';
 import { SubmitButton } from '../SubmitButton';
 import { Text } from '../Text';
@@ -17,8 +18,30 @@ import { describeTotal, isSuspiciouslyHigh, quickAmounts } from './amounts';
 
 const GROW = { flexGrow: 1, paddingHorizontal: 8 };
 
+/** The same request again, which the server answers without bidding twice. */
+function Resend({ mutation }) {
+  const { t } = useTranslation();
+  const bid = mutation.variables;
+  return (
+    <SubmitButton
+      mutation={mutation}
+      unknownOutcome={t('bid.unknownOutcome', {
+        amount: bid.maxAmount ?? bid.amount,
+      })}
+      onPress={() => mutation.mutate(bid)}
+    />
+  );
+}
+
 /** `purpose` is bid, again or raise. The amount changes only by the user's own hand. */
-export function BidForm({ listing, minimum, purpose, mutation, onSend }) {
+export function BidForm({
+  listing,
+  minimum,
+  purpose,
+  mutation,
+  onSend,
+  children,
+}) {
   const { t } = useTranslation();
   const schema = useMemo(() => bidFormSchema(minimum), [minimum]);
   const [doubted, setDoubted] = useState(null);
@@ -33,32 +56,21 @@ export function BidForm({ listing, minimum, purpose, mutation, onSend }) {
   const { values, setFieldValue, validateForm } = form;
   useEffect(() => void validateForm(), [minimum, validateForm]);
 
-  if (isOutcomeUnknown(mutation.error)) {
-    // The same request again, which the server answers without bidding twice.
-    const { amount, maxAmount = amount } = mutation.variables;
+  if (isOutcomeUnknown(mutation.error))
     return (
-      <SubmitButton
-        mutation={mutation}
-        unknownOutcome={t('bid.unknownOutcome', { amount: maxAmount })}
-        onPress={() => mutation.mutate(mutation.variables)}
-      />
+      <SheetBody footer={<Resend mutation={mutation} />}>{children}</SheetBody>
     );
-  }
 
   if (doubted) {
     const confirm = () => {
       setDoubted(null);
       onSend(doubted);
     };
-    return (
+    const answers = (
       <>
-        <Banner
-          tone="warning"
-          title={t('bid.doubtTitle', { amount: doubted.amount })}
-          text={t('bid.doubtText')}
-        />
-        <Button
-          title={t('bid.doubtConfirm', { amount: doubted.amount })}
+        <SubmitButton
+          mutation={mutation}
+          title={t('bid.doubtConfirm', doubted)}
           onPress={confirm}
         />
         <Button
@@ -68,53 +80,72 @@ export function BidForm({ listing, minimum, purpose, mutation, onSend }) {
         />
       </>
     );
+    return (
+      <SheetBody footer={answers}>
+        {children}
+        <Banner
+          tone="warning"
+          title={t('bid.doubtTitle', doubted)}
+          text={t('bid.doubtText')}
+        />
+      </SheetBody>
+    );
   }
 
   const amount = schema.isValidSync(values) ? schema.cast(values).amount : null;
+  const isRaise = purpose === 'raise';
   return (
     <FormikProvider value={form}>
-      <KronorField
-        large
-        selectTextOnFocus
-        name="amount"
-        label={t(purpose === 'raise' ? 'bid.newMax' : 'bid.amount')}
-        hint={t(purpose === 'raise' ? 'bid.minimumRaise' : 'bid.minimum', {
-          minimum,
-        })}
-      />
-      <View style={layout.wrap}>
-        {quickAmounts(minimum).map(quick => (
-          <Chip
-            key={quick}
-            title={formatKronor(quick)}
-            selected={quick === amount}
-            style={GROW}
-            onPress={() => setFieldValue('amount', String(quick))}
+      <SheetBody
+        footer={
+          <SubmitButton
+            mutation={mutation}
+            title={
+              amount
+                ? t(`bid.send.${purpose}`, { amount })
+                : t('bid.send.plain')
+            }
+            onPress={form.submitForm}
           />
-        ))}
-      </View>
-      {purpose !== 'raise' && (
-        <ChoiceRow
-          role="checkbox"
-          title={t('bid.useAsMax')}
-          hint={t('bid.maxExplained')}
-          checked={values.asMax}
-          onPress={() => setFieldValue('asMax', !values.asMax)}
-        />
-      )}
-      <Text variant="label">
-        {amount ? describeTotal(listing, amount) : ' '}
-      </Text>
-      <SubmitButton
-        mutation={mutation}
-        title={
-          amount ? t(`bid.send.${purpose}`, { amount }) : t('bid.send.plain')
         }
-        onPress={form.submitForm}
-      />
-      <Text variant="caption" tone="secondary">
-        {t('bid.finePrint')}
-      </Text>
+      >
+        {children}
+        <KronorField
+          large
+          selectTextOnFocus
+          name="amount"
+          label={t(isRaise ? 'bid.newMax' : 'bid.amount')}
+          hint={t(isRaise ? 'bid.minimumRaise' : 'bid.minimum', { minimum })}
+        />
+        <View style={layout.wrap}>
+          {quickAmounts(minimum).map(quick => (
+            <Chip
+              key={quick}
+              title={formatKronor(quick)}
+              selected={quick === amount}
+              style={GROW}
+              onPress={() => setFieldValue('amount', String(quick))}
+            />
+          ))}
+        </View>
+        {!isRaise && (
+          <ChoiceRow
+            role="checkbox"
+            title={t('bid.useAsMax')}
+            hint={t('bid.maxExplained')}
+            checked={values.asMax}
+            onPress={() => setFieldValue('asMax', !values.asMax)}
+          />
+        )}
+        <View>
+          <Text variant="label">
+            {amount ? describeTotal(listing, amount) : ' '}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t('bid.finePrint')}
+          </Text>
+        </View>
+      </SheetBody>
     </FormikProvider>
   );
 }

@@ -20,7 +20,7 @@ import { Button } from '../Button';
 import { NewTerms } from '../item/NewTerms';
 import { useSeenTerms } from '../item/useSeenTerms';
 import { Countdown } from '../listing/Countdown';
-import { Sheet } from '../modals/Sheet';
+import { SheetBody, SheetFrame } from '../modals/Sheet';
 import { Text } from '../Text';
 import { BidForm } from './BidForm';
 import { Standing } from './Standing';
@@ -40,6 +40,23 @@ function withAnswer(listing, answer, uid) {
     bidCount: listing.bidCount + 1,
     leadingBidderId: outcome === LEADING ? uid : null,
   };
+}
+
+function Situation({ listing, byAutomaticBid }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={layout.spread}>
+        <Text variant="strong">
+          {t(listing.bidCount > 0 ? 'bid.currentPrice' : 'bid.startPrice', {
+            price: listing.currentPrice,
+          })}
+        </Text>
+        <Countdown endsAt={listing.endsAt} variant="strong" />
+      </View>
+      <Standing listing={listing} byAutomaticBid={byAutomaticBid} />
+    </>
+  );
 }
 
 export function BidSheet({ listing: live, onClose }) {
@@ -77,45 +94,51 @@ export function BidSheet({ listing: live, onClose }) {
     terms.acknowledge();
   };
 
-  if (terms.haveChanged) {
+  const hasEnded = !isRunning && !mutation.isPending;
+  const isDone = hasEnded || (leads && mutation.isSuccess);
+  const situation = (
+    <Situation listing={listing} byAutomaticBid={answer?.outcome === OUTBID} />
+  );
+
+  function renderBody() {
+    if (isDone) {
+      return (
+        <SheetBody
+          footer={<Button title={t('common.done')} onPress={onClose} />}
+        >
+          {situation}
+          {hasEnded && <Banner title={t('errors.auction_ended')} />}
+        </SheetBody>
+      );
+    }
+    if (terms.haveChanged)
+      return (
+        <SheetBody>
+          <NewTerms listing={listing} onAcknowledge={acknowledge} />
+        </SheetBody>
+      );
     return (
-      <Sheet title={t('bid.title')} onClose={onClose}>
-        <NewTerms listing={listing} onAcknowledge={acknowledge} />
-      </Sheet>
+      <BidForm
+        key={answer?.requestId}
+        listing={listing}
+        minimum={
+          leads ? minimumRaise(listing, ownMax ?? 0) : minimumBid(listing)
+        }
+        purpose={leads ? 'raise' : answer ? 'again' : 'bid'}
+        mutation={mutation}
+        onSend={send}
+      >
+        {situation}
+      </BidForm>
     );
   }
 
-  const hasEnded = !isRunning && !mutation.isPending;
-  const isDone = hasEnded || (leads && mutation.isSuccess);
   return (
-    <Sheet
+    <SheetFrame
       title={t(leads && !isDone ? 'bid.raiseTitle' : 'bid.title')}
       onClose={onClose}
     >
-      <View style={layout.spread}>
-        <Text variant="strong">
-          {t(listing.bidCount > 0 ? 'bid.currentPrice' : 'bid.startPrice', {
-            price: listing.currentPrice,
-          })}
-        </Text>
-        <Countdown endsAt={listing.endsAt} variant="strong" />
-      </View>
-      <Standing listing={listing} byAutomaticBid={answer?.outcome === OUTBID} />
-      {hasEnded && <Banner title={t('errors.auction_ended')} />}
-      {isDone ? (
-        <Button title={t('common.done')} onPress={onClose} />
-      ) : (
-        <BidForm
-          key={answer?.requestId}
-          listing={listing}
-          minimum={
-            leads ? minimumRaise(listing, ownMax ?? 0) : minimumBid(listing)
-          }
-          purpose={leads ? 'raise' : answer ? 'again' : 'bid'}
-          mutation={mutation}
-          onSend={send}
-        />
-      )}
-    </Sheet>
+      {renderBody()}
+    </SheetFrame>
   );
 }

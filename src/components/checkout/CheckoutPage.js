@@ -6,6 +6,7 @@ import {
 } from '@klubbslag/functions/rules/checkout';
 import { methodsFor } from '@klubbslag/functions/rules/payment';
 import { FormikProvider, useFormik } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { saveAddress, useSavedAddress } from '../../services/account';
@@ -23,13 +24,18 @@ import { Totals } from './Totals';
 
 const onlyOne = list => (list.length === 1 ? list[0] : null);
 
-/** A delivery, with the payment method kept if it still fits, or picked if only one does. */
-function withFittingMethod(offer, delivery, chosen) {
+/** Keeps the choices that the offer allows. Else: its first delivery, and a method if only one fits. */
+function fitted(offer, values) {
+  const deliveries = deliveryChoices(offer);
+  const delivery =
+    deliveries.find(
+      ({ shippingOptionId }) => shippingOptionId === values.shippingOptionId,
+    ) ?? deliveries[0];
   const methods = methodsFor(offer.paymentMethods, delivery);
-  return {
-    ...delivery,
-    paymentMethod: methods.includes(chosen) ? chosen : onlyOne(methods),
-  };
+  const paymentMethod = methods.includes(values.paymentMethod)
+    ? values.paymentMethod
+    : onlyOne(methods);
+  return { ...values, ...delivery, paymentMethod };
 }
 
 function Choices({ title, name, children }) {
@@ -52,12 +58,8 @@ function CheckoutForm({
   children,
 }) {
   const { t } = useTranslation();
-  const deliveries = deliveryChoices(offer);
   const form = useFormik({
-    initialValues: {
-      ...withFittingMethod(offer, deliveries[0]),
-      address: addressValues(savedAddress),
-    },
+    initialValues: fitted(offer, { address: addressValues(savedAddress) }),
     validationSchema: checkoutSchema,
     onSubmit(typed) {
       const choice = checkoutSchema.cast(typed);
@@ -68,6 +70,10 @@ function CheckoutForm({
   });
   const { values, setValues, setFieldValue } = form;
   const shipping = findShipping(offer, values);
+  useEffect(
+    () => void setValues(chosen => fitted(offer, chosen)),
+    [offer, setValues],
+  );
 
   const footer = (
     <>
@@ -87,16 +93,13 @@ function CheckoutForm({
       <Page footer={footer}>
         {children}
         <Choices title={t('item.delivery')} name="shippingOptionId">
-          {deliveries.map(delivery => (
+          {deliveryChoices(offer).map(delivery => (
             <ChoiceRow
               key={String(delivery.shippingOptionId)}
               {...describeDelivery(offer, delivery)}
               checked={delivery.shippingOptionId === values.shippingOptionId}
               onPress={() =>
-                setValues({
-                  ...values,
-                  ...withFittingMethod(offer, delivery, values.paymentMethod),
-                })
+                setValues(fitted(offer, { ...values, ...delivery }))
               }
             />
           ))}

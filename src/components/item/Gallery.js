@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../device';
 import { GUTTER, layout, RADIUS } from '../../styles/layout';
@@ -10,7 +10,7 @@ import { Photo } from '../Photo';
 import { Text } from '../Text';
 
 const useStyles = themedStyles(colors => ({
-  frame: { aspectRatio: 1.2 },
+  page: { height: '100%' },
   pill: { borderRadius: RADIUS.pill, backgroundColor: colors.scrim },
   position: { paddingHorizontal: 10, paddingVertical: 4 },
   corner: { position: 'absolute', right: GUTTER, bottom: 12 },
@@ -46,16 +46,20 @@ export function Gallery({ urls }) {
   const { t } = useTranslation();
   const { Pager, PhotoViewer } = useDevice();
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
   const [page, setPage] = useState(0);
   const [isEnlarged, setEnlarged] = useState(false);
   if (urls.length === 0) return null;
 
   const index = Math.min(page, urls.length - 1);
   return (
-    <View style={styles.frame}>
+    // On a short screen the photo gives way, so that the price is in view.
+    <View
+      style={{ height: Math.min(width / 1.2, Math.max(height - 420, 160)) }}
+    >
       <Pager style={layout.fill} onPageChange={setPage}>
         {urls.map((url, place) => (
-          <View key={place} collapsable={false} style={{ height: '100%' }}>
+          <View key={place} collapsable={false} style={styles.page}>
             <Pressable
               role="button"
               aria-label={t('item.enlarge', { number: place + 1 })}

@@ -36,8 +36,8 @@ const useStyles = themedStyles(colors => ({
   },
 }));
 
-/** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, footer, onClose, children }) {
+/** A bottom sheet, open for as long as it is rendered. It holds one SheetBody at a time. */
+export function SheetFrame({ title, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -83,6 +83,16 @@ export function Sheet({ title, footer, onClose, children }) {
           onPress={() => sheet.current.close()}
         />
       </View>
+      {children}
+    </RBSheet>
+  );
+}
+
+/** The `footer` stays in view above the keyboard while the rest scrolls. */
+export function SheetBody({ footer, children }) {
+  const styles = useStyles();
+  return (
+    <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.body}
@@ -91,6 +101,14 @@ export function Sheet({ title, footer, onClose, children }) {
         {children}
       </ScrollView>
       {footer && <View style={[layout.inset, layout.stack]}>{footer}</View>}
-    </RBSheet>
+    </>
+  );
+}
+
+export function Sheet({ title, onClose, ...body }) {
+  return (
+    <SheetFrame title={title} onClose={onClose}>
+      <SheetBody {...body} />
+    </SheetFrame>
   );
 }

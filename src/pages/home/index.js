@@ -132,7 +132,7 @@ export default function Home({ navigation }) {
               <View style={[layout.centered, styles.tileIcon]}>
                 <Icon name={CATEGORY_ICONS[category]} size={28} />
               </View>
-              <Text variant="tag">{t(`categories.${category}`)}</Text>
+              <Text variant="caption">{t(`categories.${category}`)}</Text>
             </Touchable>
           ))}
         </View>
