@@ -46,7 +46,10 @@ export default defineConfig([
   {
     files: ['*.config.*', '{functions,dev,test,bench}/**'],
     languageOptions: { globals: globals.node },
-    rules: { 'expo/no-dynamic-env-var': 'off' },
+    rules: {
+      'expo/no-dynamic-env-var': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
 ]);
