@@ -40,6 +40,9 @@ export function isIndexed({
   const ranges = pathsOf(filters.filter(({ op }) => /THAN|NOT/.test(op)));
   const equalities = pathsOf(filters).filter(path => !ranges.includes(path));
   const sorts = orderBy.filter(({ field }) => field.fieldPath !== '__name__');
+  // A range sorts by its own field unless the query says otherwise.
+  if (sorts.length === 0 && ranges.length > 0)
+    sorts.push({ field: { fieldPath: ranges[0] }, direction: 'ASCENDING' });
   const [sortPath] = pathsOf(sorts);
   const disjunctions = filters.reduce(
     (count, { value }) => count * (value.arrayValue?.values.length ?? 1),
