@@ -1,5 +1,6 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { forgetUnshownData } from '../services/cache';
 import { EmptyState } from './EmptyState';
 
 function Crashed({ resetErrorBoundary }) {
@@ -14,6 +15,9 @@ function Crashed({ resetErrorBoundary }) {
   );
 }
 
+// If a cached answer caused the crash, it would cause it again before a new one could arrive.
 export const CrashGuard = ({ children }) => (
-  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+  <ErrorBoundary FallbackComponent={Crashed} onReset={forgetUnshownData}>
+    {children}
+  </ErrorBoundary>
 );

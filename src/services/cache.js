@@ -24,6 +24,11 @@ export const privateKey = (uid, ...rest) => ['private', uid, ...rest];
 export const forgetPrivateData = () =>
   queryClient.removeQueries({ queryKey: ['private'] });
 
+export const forgetUnshownData = () =>
+  queryClient.removeQueries({
+    predicate: query => query.getObserversCount() === 0,
+  });
+
 export const firstPageOf = data =>
   data?.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
