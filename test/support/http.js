@@ -27,7 +27,9 @@ export async function startServer(
     execArgv: [],
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
-  const [port] = await once(child, 'message');
+  const gone = new AbortController();
+  child.once('exit', () => gone.abort(`${module} did not load`));
+  const [port] = await once(child, 'message', { signal: gone.signal });
   return {
     async call(name, data, user) {
       const response = await fetch(`http://127.0.0.1:${port}/${name}`, {
