@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -35,8 +35,24 @@ export function Footer(props) {
   );
 }
 
+/** A scrolling screen without margins or fields, which is quicker to open than a Page. */
+export function BarePage({ footer, children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <ScrollView
+        style={layout.fill}
+        contentContainerStyle={!footer && { paddingBottom: bottom }}
+      >
+        {children}
+      </ScrollView>
+      {footer && <Footer>{footer}</Footer>}
+    </>
+  );
+}
+
 /** A scrolling screen whose fields and `footer` stay clear of the keyboard. */
-export function Page({ footer, bare, children }) {
+export function Page({ footer, children }) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -46,9 +62,7 @@ export function Page({ footer, bare, children }) {
         keyboardShouldPersistTaps="handled"
         style={layout.fill}
       >
-        <View
-          style={[!bare && layout.padded, !footer && { marginBottom: bottom }]}
-        >
+        <View style={[layout.padded, !footer && { marginBottom: bottom }]}>
           {children}
         </View>
       </KeyboardAwareScrollView>

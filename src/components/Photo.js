@@ -14,6 +14,7 @@ export function Photo({ uri, style, ...props }) {
       accessibilityLabel=""
       source={uri}
       recyclingKey={uri}
+      cachePolicy="memory-disk"
       style={[useStyles().photo, style]}
       {...props}
     />

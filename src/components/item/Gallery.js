@@ -66,7 +66,15 @@ export function Gallery({ urls }) {
               style={layout.fill}
               onPress={() => setEnlarged(true)}
             >
-              <Photo uri={url} contentFit="contain" style={layout.fill} />
+              <Photo
+                uri={url}
+                // The tapped card has loaded the cover, and a placeholder is drawn in the first frame.
+                placeholder={place === 0 ? url : null}
+                placeholderContentFit="contain"
+                loading="eager"
+                contentFit="contain"
+                style={layout.fill}
+              />
             </Pressable>
           </View>
         ))}

@@ -6,7 +6,7 @@ import { LiveDetails } from '../../components/item/LiveDetails';
 import { SellerActions } from '../../components/item/SellerActions';
 import { Pending } from '../../components/Loaded';
 import { Missing } from '../../components/Missing';
-import { Page } from '../../components/Page';
+import { BarePage } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { useUid } from '../../redux/session';
 import { useListing } from '../../services/listings';
@@ -16,11 +16,12 @@ import { layout } from '../../styles/layout';
 export default function Item({ route }) {
   const { id } = route.params;
   const uid = useUid();
-  const query = useListing(id);
-  // The tapped card already knows the photo, title and price, so they are drawn first.
+  // The tapped card already knows the photo, title and price. All else waits until they are drawn.
   const card = useMemo(() => findCard(id), [id]);
+  const isFirstFrame = useDeferredValue(false, true);
+  const query = useListing(id, { subscribed: !isFirstFrame });
   const item = query.data ?? card;
-  const listing = useDeferredValue(true, false) && query.data;
+  const listing = !isFirstFrame && query.data;
 
   if (query.data === null) return <Missing what="item" />;
   if (!item) return <Pending query={query} />;
@@ -29,11 +30,10 @@ export default function Item({ route }) {
   return (
     <>
       <OfflineBanner />
-      <Page bare footer={listing && <Actions listing={listing} />}>
+      <BarePage footer={listing && <Actions listing={listing} />}>
         <ItemView item={item}>
-          {listing ? (
-            <LiveDetails listing={listing} />
-          ) : (
+          {listing && <LiveDetails listing={listing} />}
+          {!listing && !isFirstFrame && (
             <Pending
               query={query}
               skeleton={
@@ -42,7 +42,7 @@ export default function Item({ route }) {
             />
           )}
         </ItemView>
-      </Page>
+      </BarePage>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useToast } from 'react-native-toast-notifications';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Page } from '../../components/Page';
+import { BarePage, Page } from '../../components/Page';
 import { DetailsStep } from '../../components/sell/DetailsStep';
 import { STEPS } from '../../components/sell/draft';
 import { EditBlocked, isLocked } from '../../components/sell/EditBlocked';
@@ -125,12 +125,13 @@ export function DraftForm({ initialDraft }) {
   );
 
   const Step = VIEWS[step];
+  const StepPage = next ? Page : BarePage;
   return (
     <FormikProvider value={form}>
       <StepHeader step={step} disabled={isBusy} onChoose={goTo} />
-      <Page key={step} bare={!next} footer={footer}>
+      <StepPage key={step} footer={footer}>
         <Step published={published} unfinished={unfinished} onMend={mend} />
-      </Page>
+      </StepPage>
     </FormikProvider>
   );
 }

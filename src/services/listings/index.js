@@ -4,9 +4,10 @@ import { call, collectionAt, documentAt } from '..';
 import { useLive, useLiveList } from '../live';
 import { refreshSearches } from '../search';
 
-export const useListing = id =>
+export const useListing = (id, options) =>
   useLive(['listing', id], () => documentAt('listings', id), {
     enabled: Boolean(id),
+    ...options,
   });
 
 export const useListingsBy = (sellerId, statuses) =>
