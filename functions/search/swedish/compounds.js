@@ -79,10 +79,15 @@ export function splitListed(entry) {
     );
   const isTooLongForChance = ({ modifier, head }) =>
     modifier.length > 4 && head.word.length > 4;
-  return cuts(entry.word, headsOf).filter(
-    cut =>
-      inflectsLike(entry, cut.head) &&
-      (isPlausible(cut) || isTooLongForChance(cut)),
+  // The list gives only one plural of a word that has two: byråer, but teakbyråar.
+  const hasTwoLongParts = ({ modifier, head }) =>
+    modifier.length > 3 &&
+    head.word.length > 3 &&
+    modifierWords(modifier).length > 0;
+  return cuts(entry.word, headsOf).filter(cut =>
+    inflectsLike(entry, cut.head)
+      ? isPlausible(cut) || isTooLongForChance(cut)
+      : hasTwoLongParts(cut),
   );
 }
 

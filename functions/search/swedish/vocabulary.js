@@ -1,21 +1,24 @@
 // What no rule of spelling can tell.
 
-/** Compounds that are no kind of their last part: a tangentbord is not a table. */
-export const OPAQUE_COMPOUNDS = `
+const list = words => words.trim().split(/\s+/);
+
+/** Words that are no kind of their last part: a tangentbord is not a table. */
+export const OPAQUE_COMPOUNDS = list(`
   tangentbord mixerbord styrbord babord julbord smörgåsbord domstol takstol vävstol rullstol
   motorcykel livscykel plånbok armband halsband löpband bredband handduk hästsko fingerborg
-  strykjärn våffeljärn skruvstäd
-`
-  .trim()
-  .split(/\s+/);
+  strykjärn våffeljärn skruvstäd kristall
+`);
 
 /** Short words that begin compounds. No other two letters do: elcykel, but not pistol. */
 export const SHORT_MODIFIERS = new Set(
-  'el tv cd lp pc vr mc hd öl is ek al sy gå te ur ut ute'.split(' '),
+  list('el tv cd lp pc vr mc hd öl is ek al sy gå te ur ut ute'),
 );
 
-/** The word list knows a noun by its endings, and these have none. */
-export const UNINFLECTED_NOUNS = ['tv', 'cd', 'lp', 'pc', 'dvd'];
+/** Abbreviations and loans that the word list lacks, or has without the endings that mark a noun. */
+export const EXTRA_NOUNS = list(`
+  tv cd lp pc dvd bh laptop smartphone smartwatch powerbank soundbar airfryer blender scooter
+  kickbike hoodie sneaker jumpsuit clutch
+`);
 
 /** Names that sellers use for one thing. */
 export const SYNONYMS = [
