@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND } from './time.js';
 
-export const SOFT_CLOSE_MS = 2 * MINUTE;
+const SOFT_CLOSE_MS = 2 * MINUTE;
 export const REMINDER_LEAD_MS = HOUR;
 // Bids that arrived just before the end need a moment to be settled.
 export const CLOSING_GRACE_MS = 2 * SECOND;
@@ -15,7 +15,7 @@ export function bidIncrement(price) {
   return 100;
 }
 
-export const oneStepAbove = price => price + bidIncrement(price);
+const oneStepAbove = price => price + bidIncrement(price);
 
 export const minimumBid = ({ bidCount, startPrice, currentPrice }) =>
   bidCount === 0 ? startPrice : oneStepAbove(currentPrice);

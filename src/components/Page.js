@@ -25,7 +25,7 @@ const useStyles = themedStyles(colors => ({
   tabTitle: { paddingHorizontal: GUTTER, paddingBottom: 4 },
 }));
 
-export function Footer(props) {
+function Footer(props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View

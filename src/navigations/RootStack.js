@@ -62,7 +62,6 @@ export function RootStack() {
   const screenOptions = ({ route, navigation }) => ({
     title: t(`screens.${route.name}`),
     cardStyle: layout.fill,
-
     // The tabs stay laid out under an opened item, so that their lists keep their place.
     detachPreviousScreen: navigation.getState().routes[1]?.key !== route.key,
     headerMode: 'screen',

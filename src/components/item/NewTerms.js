@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-
 import { Gallery } from './Gallery';
 import { Headline } from './Headline';
 import { Terms } from './Terms';
