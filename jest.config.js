@@ -17,7 +17,7 @@ function projectFor(platform) {
     transform: { '\\.m?[jt]sx?$': ['babel-jest', babel] },
     // Too many packages ship as ES modules to list them.
     transformIgnorePatterns: [
-      '/node_modules/(@babel|react|react-test-renderer|lodash|jest[^/]*(?<!-expo))/',
+      '/node_modules/(@babel|babel-[^/]*|@react-native/babel-[^/]*|react|react-test-renderer|lodash|jest[^/]*(?<!-expo))/',
     ],
     clearMocks: true,
   };
