@@ -11,6 +11,8 @@ const useStyles = themedStyles(colors => ({
   toast: {
     width: '92%',
     marginTop: 8,
+    // Room for the shadow.
+    marginBottom: 14,
     borderRadius: RADIUS.small,
     boxShadow: `0 2px 12px ${colors.scrim}`,
   },
