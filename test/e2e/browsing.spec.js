@@ -1,5 +1,5 @@
-import { listings } from '../../functions/database.js';
-import { FIXED, mediaUrl } from '../support/market.js';
+import { listings, searchEntries } from '../../functions/database.js';
+import { endIn, FIXED, mediaUrl } from '../support/market.js';
 import { openTrades, rareWord } from './support/steps.js';
 import { expect, test } from './support/test.js';
 
@@ -74,6 +74,29 @@ test('pages load on scroll, and going back keeps the search and the place', asyn
   await phone.tap('Clear the text');
   await phone.tap(word);
   await expect(phone.role('searchbox')).toHaveValue(word);
+});
+
+test('an extended auction returns to "Ending soon" by itself', async ({
+  market,
+  open,
+}) => {
+  const [seller, bidder] = await market.members(2);
+  const title = rareWord();
+  const id = await seller.publish({ title });
+  const phone = await open('/account');
+  await phone.role('tab', 'Home').waitFor();
+  const endsAt = Date.now() + 15_000;
+  await searchEntries.doc(id).update({ endsAt, endRank: endsAt });
+  await phone.tab('Home');
+  const card = phone
+    .part('endingSoon')
+    .getByTestId('card')
+    .filter({ hasText: title });
+  await expect(card).toContainText('No bids');
+
+  await endIn(id, 10_000);
+  await bidder.bid(id, 100);
+  await expect(card).toContainText('1 bid', { timeout: 40_000 });
 });
 
 test('a late answer never replaces a newer one', async ({ market, open }) => {

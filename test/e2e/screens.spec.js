@@ -4,6 +4,7 @@ import { privateRef, users } from '../../functions/database.js';
 import { NOTIFICATION_TYPES } from '../../functions/rules/catalog.js';
 import { PAYMENT_METHODS } from '../../functions/rules/payment.js';
 import { MINUTE } from '../../functions/rules/time.js';
+import { STEPS } from '../../src/components/sell/draft.js';
 import {
   ADDRESS,
   endIn,
@@ -161,14 +162,7 @@ for (const look of LOOKS) {
     await go(`/item/${ids.own}`);
     await see('own-item', 'item.edit');
     await tap('item.edit');
-    for (const [index, step] of [
-      'photos',
-      'details',
-      'format',
-      'shipping',
-      'payment',
-      'preview',
-    ].entries()) {
+    for (const [index, step] of STEPS.entries()) {
       await tab(`sell.steps.${step}`);
       await see(`sell-${index + 1}`, `sell.steps.${step}`);
       if (step === 'shipping') await see('sell-4-rates', 'sell.estimates');

@@ -16,7 +16,11 @@ import { Heading, Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { PINNED } from '../../services/cache';
-import { refreshIfStale, useSearch } from '../../services/search';
+import {
+  refreshIfStale,
+  soonAfterAnEnd,
+  useSearch,
+} from '../../services/search';
 import { layout } from '../../styles/layout';
 import { useStyles } from './Style';
 
@@ -94,7 +98,10 @@ export default function Home({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const inputStyles = useInputStyles();
-  const endingSoon = useSearch(ENDING_SOON, PINNED);
+  const endingSoon = useSearch(ENDING_SOON, {
+    ...PINNED,
+    refetchInterval: query => navigation.isFocused() && soonAfterAnEnd(query),
+  });
   const newlyListed = useSearch(NEWLY_LISTED, PINNED);
   const refreshControl = usePullToRefresh(() =>
     Promise.all([endingSoon.refresh(), newlyListed.refresh()]),

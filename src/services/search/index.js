@@ -1,9 +1,10 @@
 import { cardOf } from '@klubbslag/functions/rules/listing';
+import { SECOND } from '@klubbslag/functions/rules/time';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { call } from '..';
 import { firstPageOf, queryClient, whenUnobserved } from '../cache';
-import { useClock } from '../clock';
+import { serverNow, useClock } from '../clock';
 
 const EMPTY_CALLS_BEFORE_ASKING = 3;
 
@@ -32,6 +33,11 @@ export const refreshIfStale = search =>
     { queryKey: ['search', search], exact: true, stale: true },
     { cancelRefetch: false },
   );
+
+/** A `refetchInterval`: once a card's time is up, a late bid may have extended it, or another is next. */
+export const soonAfterAnEnd = ({ state }) =>
+  cardsIn(state.data).some(({ endsAt }) => endsAt && endsAt <= serverNow()) &&
+  5 * SECOND;
 
 /** Carries what an item's own page learns to the lists that show it. */
 export function updateCards(listing) {
