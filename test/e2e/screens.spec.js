@@ -15,7 +15,7 @@ import {
   watch,
 } from '../support/market.js';
 import { inspect } from './support/inspect.js';
-import { test } from './support/test.js';
+import { expect, test } from './support/test.js';
 
 const LOOKS = [
   { language: 'sv', width: 320 },
@@ -107,7 +107,10 @@ function guide(phone, folder) {
     tap: key => phone.tap(t(key)),
     tab: key => phone.tab(t(key)),
     async see(name, key) {
-      await say(key).scrollIntoViewIfNeeded();
+      // A live list can replace the element while it is being scrolled to.
+      await expect(() => say(key).scrollIntoViewIfNeeded()).toPass({
+        timeout: 30_000,
+      });
       await inspect(phone, `${folder}/${name}`);
     },
   };
