@@ -25,8 +25,10 @@ function listen(source, { queryKey, signal }) {
   return new Promise((resolve, reject) => {
     let heardFromServer = false;
     const onNext = snapshot => {
-      // Offline, Firestore answers with an empty success, which must not replace what is cached.
-      heardFromServer ||= !snapshot.metadata.fromCache;
+      // Offline, Firestore answers with an empty success, and during a write of our own with only
+      // the fields written. Neither may replace what is cached.
+      const { fromCache, hasPendingWrites } = snapshot.metadata;
+      heardFromServer ||= !fromCache && !hasPendingWrites;
       if (!heardFromServer) return;
       const data = snapshot.docs
         ? snapshot.docs.map(toRecord)
