@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../services/connection';
 import { describeError } from '../utils/messages';
 import { EmptyState } from './EmptyState';
+import { useAreCurrent } from './form/useAreCurrent';
 import { Skeleton } from './Skeleton';
 
 /** Why a query has nothing to show yet: it is loading, has failed, or waits for a network. */
@@ -33,5 +34,18 @@ export function Loaded({ query, skeleton, children }) {
     <Pending query={query} skeleton={skeleton} />
   ) : (
     children(query.data)
+  );
+}
+
+/** The same for a form that saves over what it starts from, and so waits for current answers. */
+export function LoadedForEditing({ queries, children }) {
+  const areCurrent = useAreCurrent(queries);
+  const waiting = queries.find(
+    query => !areCurrent || query.data === undefined,
+  );
+  return waiting ? (
+    <Pending query={waiting} />
+  ) : (
+    children(...queries.map(({ data }) => data))
   );
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { privateRef, users } from '../../functions/database.js';
 import { MINUTE } from '../../functions/rules/time.js';
 import { endIn, FIXED, handedOver, stored } from '../support/market.js';
 import { openTrades, photos } from './support/steps.js';
@@ -90,6 +92,38 @@ test('settings reach the server, the next listing and the next start', async ({
   await phone.tab('Sälj');
   await phone.tab('Betalsätt');
   await expect(phone.role('checkbox', /^Banköverföring/)).toBeChecked();
+});
+
+test('forms start from what another phone has saved, and not from the cache', async ({
+  market,
+  open,
+}) => {
+  const user = await market.member();
+  const phone = await open('/account', user);
+  await phone.tap('Payment methods');
+  await phone.page.waitForFunction(() =>
+    ['"payment"', '"settings"', '"profile"'].every(key =>
+      localStorage['klubbslag.cache']?.includes(key),
+    ),
+  );
+  await phone.page.addInitScript(
+    outdated => (localStorage['klubbslag.cache'] = outdated),
+    await phone.page.evaluate(() => localStorage['klubbslag.cache']),
+  );
+  await privateRef(user.uid, 'settings').set(
+    { paymentMethods: ['swish'] },
+    { merge: true },
+  );
+  await privateRef(user.uid, 'payment').set({ swishNumber: '+46701740605' });
+  await users.doc(user.uid).update({ displayName: 'Berit Ny' });
+
+  await phone.page.goto('/account/payment');
+  await expect(phone.field('Swish number')).toHaveValue('070-174 06 05');
+  await phone.page.goto('/account/profile');
+  await expect(phone.field('Display name')).toHaveValue('Berit Ny');
+  await phone.page.goto(`/sell/${randomUUID()}`);
+  await phone.tab('Payment methods');
+  await expect(phone.role('checkbox', /^Swish/)).toBeChecked();
 });
 
 test('a replaced picture is removed from the media store', async ({

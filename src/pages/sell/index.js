@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
+import { useAreCurrent } from '../../components/form/useAreCurrent';
 import { Pending } from '../../components/Loaded';
 import { Missing } from '../../components/Missing';
 import { draftFromListing, newDraft } from '../../components/sell/draft';
@@ -28,11 +29,16 @@ export default function Sell({ route }) {
   const uid = useUid();
   const source = useListing(from);
   const settings = useSettings();
+  const needsDefaults = useSelector(state => {
+    const { drafts, lastChoices } = selectShelf(state);
+    return !drafts[id] && !lastChoices.paymentMethods;
+  });
+  // Offline nothing is being fetched, and a draft starts from what the phone has.
+  const canStart = useAreCurrent(needsDefaults ? [source, settings] : [source]);
 
-  if (from && source.data === undefined) return <Pending query={source} />;
+  if (!canStart || (from && source.data === undefined))
+    return <Pending query={source} />;
   if (from && source.data?.sellerId !== uid) return <Missing what="item" />;
-  // Offline, a draft starts without the account's defaults.
-  if (settings.isLoading) return <Pending query={settings} />;
   return (
     <StartedDraft
       id={id}

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { Card } from '../../../components/Card';
 import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { useServerForm } from '../../../components/form/useServerForm';
-import { Pending } from '../../../components/Loaded';
+import { LoadedForEditing } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import {
   DetailField,
@@ -62,12 +62,11 @@ function PaymentForm({ settings, details }) {
 }
 
 export default function Payment() {
-  const settings = useSettings();
-  const details = useSavedPaymentDetails();
-  const waiting = [settings, details].find(query => query.data === undefined);
-  return waiting ? (
-    <Pending query={waiting} />
-  ) : (
-    <PaymentForm settings={settings.data} details={details.data} />
+  return (
+    <LoadedForEditing queries={[useSettings(), useSavedPaymentDetails()]}>
+      {(settings, details) => (
+        <PaymentForm settings={settings} details={details} />
+      )}
+    </LoadedForEditing>
   );
 }

@@ -9,7 +9,7 @@ import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { useServerForm } from '../../../components/form/useServerForm';
-import { Loaded } from '../../../components/Loaded';
+import { LoadedForEditing } from '../../../components/Loaded';
 import { Missing } from '../../../components/Missing';
 import { Page } from '../../../components/Page';
 import { IdentityFields } from '../../../components/profile/IdentityFields';
@@ -95,7 +95,7 @@ function ProfileForm({ profile }) {
 
 export default function EditProfile() {
   return (
-    <Loaded query={useProfile(useUid())}>
+    <LoadedForEditing queries={[useProfile(useUid())]}>
       {profile =>
         isMember(profile) ? (
           <ProfileForm profile={profile} />
@@ -103,6 +103,6 @@ export default function EditProfile() {
           <Missing what="profile" />
         )
       }
-    </Loaded>
+    </LoadedForEditing>
   );
 }
