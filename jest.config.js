@@ -17,7 +17,9 @@ function projectFor(platform) {
     transform: { '\\.m?[jt]sx?$': ['babel-jest', babel] },
     // Too many packages ship as ES modules to list them.
     transformIgnorePatterns: [
-      '/node_modules/(@babel|babel-[^/]*|@react-native/babel-[^/]*|react|react-test-renderer|lodash|jest[^/]*(?<!-expo))/',
+      '/node_modules/(@babel|react|react-test-renderer|lodash|jest[^/]*(?<!-expo))/',
+      // Jest loads this outside its sandbox, where transforming it would set Babel on its own plugins.
+      '/node_modules/jest-expo/src/snapshot/',
     ],
     clearMocks: true,
   };
